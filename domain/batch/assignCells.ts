@@ -1,0 +1,107 @@
+import type { CardFields, CardType } from '@/domain/card/card';
+import { getSearchTerm } from '@/domain/card/cardKeys';
+import { hasToneNumber } from '@/domain/pinyin/convertToneNumbers';
+import { isPinyinWithToneMarks, isSyllable } from '@/domain/pinyin/syllables';
+import { hasToneMark } from '@/domain/pinyin/toneMarks';
+import { getHanCharacters } from '@/domain/text/script';
+
+import {
+  isAnnotation,
+  isChinese,
+  isLatin,
+  isLessonLabel,
+  TRAILING_PARTS_OF_SPEECH,
+} from './cellKinds';
+
+const TRADITIONAL_FORM = / ?\[[^\]a-z]+\]$/i;
+const TRAILING_PHONETICS = /(?: \/[^/]+\/|\[[^\]]+\])$/;
+
+function joinNote(cells: string[]): string | null {
+  return cells.join('; ') || null;
+}
+
+function hasTone(cell: string): boolean {
+  return isPinyinWithToneMarks(cell) || hasToneNumber(cell);
+}
+
+/** Matches `ping guo` for 苹果. One toneless syllable may be English: `long`, `you`, `song`. */
+function isTonelessPinyin(cell: string, chineseCell: string): boolean {
+  const words = cell.split(' ');
+  const characterCount = getHanCharacters(chineseCell).length;
+  return words.length > 1 && words.length === characterCount && words.every(isSyllable);
+}
+
+/** Excludes a lesson column, unless it is one of only two cells and so the word itself. */
+function getCandidates(cells: string[]): string[] {
+  const candidates = cells.filter((cell) => !isLessonLabel(cell));
+  return candidates.length >= 2 ? candidates : cells;
+}
+
+/** For cells of one script the order is `cue|answer`. A single cell leaves one field empty. */
+function assignByPosition(cells: string[], type: CardType): CardFields {
+  const [first = '', second, ...noteCells] = cells;
+  if (second !== undefined) return { cue: first, answer: second, note: joinNote(noteCells) };
+  const isAnswer = isChinese(first) === (type === 'zh');
+  return { cue: isAnswer ? '' : first, answer: isAnswer ? first : '', note: null };
+}
+
+function removeTraditionalForm(cell: string): string {
+  return isChinese(cell) ? cell.replace(TRADITIONAL_FORM, '') : cell;
+}
+
+/** Dictionary tables put the traditional form between the simplified form and the other columns. */
+function findTraditionalColumn(cells: string[], answer: string): string | undefined {
+  const nextCell = cells.slice(0, -1)[cells.indexOf(answer) + 1];
+  return nextCell?.length === answer.length && isChinese(nextCell) ? nextCell : undefined;
+}
+
+function assignChineseCard(rawCells: string[]): CardFields {
+  const cells = [...new Set(rawCells.map(removeTraditionalForm))];
+  const candidates = getCandidates(cells);
+  const answer = candidates.find(isChinese);
+  const latinCells = candidates.filter(isLatin);
+  const [firstLatinCell] = latinCells;
+  if (answer === undefined || firstLatinCell === undefined) return assignByPosition(cells, 'zh');
+
+  const cue =
+    latinCells.find(isPinyinWithToneMarks) ??
+    latinCells.find(hasToneNumber) ??
+    latinCells.find(hasToneMark) ??
+    latinCells.find((cell) => isTonelessPinyin(cell, answer)) ??
+    firstLatinCell;
+  const usedCells = [cue, answer, findTraditionalColumn(cells, answer)];
+  const noteCells = cells
+    .filter((cell) => !usedCells.includes(cell))
+    .filter((cell) => !hasToneNumber(cell) || getSearchTerm(cell) !== getSearchTerm(cue));
+  return { cue: cue.replace(/^\[(.+)\]$/, '$1'), answer, note: joinNote(noteCells) };
+}
+
+/** Splits `apple /ˈæpl/ n.` into the word and its annotations. */
+function splitAnnotations(cell: string): string[] {
+  if (!isLatin(cell) || isAnnotation(cell.split(' ', 1).join(''))) return [cell];
+  const match = TRAILING_PARTS_OF_SPEECH.exec(cell) ?? TRAILING_PHONETICS.exec(cell);
+  if (match === null || match.index === 0) return [cell];
+  return [...splitAnnotations(cell.slice(0, match.index).trim()), match[0].trim()];
+}
+
+function assignEnglishCard(rawCells: string[]): CardFields {
+  const cells = [...new Set(rawCells.flatMap(splitAnnotations))];
+  const words = cells.filter((cell) => !isAnnotation(cell));
+  const candidates = getCandidates(words);
+  const cue = candidates.find(isChinese);
+  const latinCells = candidates.filter(isLatin);
+  const [firstLatinCell] = latinCells;
+  if (cue === undefined || firstLatinCell === undefined) {
+    const noteCells = [...words.slice(2), ...cells.filter(isAnnotation)];
+    return { ...assignByPosition(words, 'en'), note: joinNote(noteCells) };
+  }
+
+  const answer =
+    latinCells.find((cell) => !hasTone(cell) && !isTonelessPinyin(cell, cue)) ?? firstLatinCell;
+  return { cue, answer, note: joinNote(cells.filter((cell) => cell !== cue && cell !== answer)) };
+}
+
+/** Chooses the cue and the answer by script, in any column order. The other cells form the note. */
+export function assignCells(cells: string[], type: CardType): CardFields {
+  return type === 'zh' ? assignChineseCard(cells) : assignEnglishCard(cells);
+}
