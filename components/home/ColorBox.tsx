@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconLabel, NARROW_FONT_SCALE } from '@/components/ui/IconLabel';
+import { Caption, Typography } from '@/components/ui/Typography';
+import { COLOR_ICONS } from '@/constants/cardSymbols';
+import { SHADOWS } from '@/constants/colors';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { CardColor } from '@/domain/card/color';
+
+/** Back to front. A card is drawn when the box holds at least `minCount`. */
+const DRAWN_CARDS = [
+  { minCount: 20, top: 3, rotate: '-8deg' },
+  { minCount: 6, top: 6, rotate: '6deg' },
+  { minCount: 1, top: 14, rotate: '-2deg' },
+];
+
+interface ColorBoxProps {
+  color: CardColor;
+  count: number;
+}
+
+export function ColorBox({ color, count }: ColorBoxProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  return (
+    <View style={tw`pt-[42px]`}>
+      <View style={tw`absolute inset-x-1 top-7 h-10 rounded-xl bg-${color}Solid`}>
+        <View style={tw`flex-1 rounded-xl bg-shadow/30`} />
+      </View>
+      {DRAWN_CARDS.filter(({ minCount }) => count >= minCount).map(({ top, rotate }) => (
+        <View
+          key={top}
+          style={[
+            tw`absolute left-[14%] right-[14%] h-14 rounded-lg border border-shadow/15 bg-paper p-2.5`,
+            { top, transform: [{ rotate }] },
+          ]}
+        >
+          <View style={tw`h-1 w-3/5 rounded-full bg-${color}Solid/35`} />
+        </View>
+      ))}
+      <View
+        style={[
+          tw`items-center rounded-b-[20px] rounded-t-xl px-1 pb-4 pt-2 bg-${color}Solid`,
+          SHADOWS.bottomEdge,
+        ]}
+      >
+        <Typography
+          variant={count < 1000 ? 'display' : 'title'}
+          color={`${color}OnSolid`}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={tw`leading-[44px]`}
+        >
+          {count}
+        </Typography>
+        <IconLabel
+          icon={COLOR_ICONS[color]}
+          label={t(`colors.${color}`)}
+          color={`${color}OnSolid`}
+        />
+      </View>
+      <Caption isCentered maxFontSizeMultiplier={NARROW_FONT_SCALE} style={tw`mt-1.5`}>
+        {t(`colorMeanings.${color}`)}
+      </Caption>
+    </View>
+  );
+}
