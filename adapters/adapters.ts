@@ -38,7 +38,8 @@ export interface FileReference {
 export interface TextFile {
   name: string;
   mimeType: 'application/json' | 'text/plain';
-  text: string;
+  /** The content, in parts that are written in order and never joined in memory. */
+  chunks: string[];
 }
 
 export interface FileStore {
@@ -50,7 +51,7 @@ export interface FileStore {
   shareFile: (file: TextFile) => Promise<void>;
   /** A document is a file in the app's private document directory. */
   findDocument: (name: string) => Promise<FileReference | null>;
-  writeDocument: (name: string, text: string) => Promise<void>;
+  writeDocument: (name: string, chunks: string[]) => Promise<void>;
   /** Overwrites `newName`. */
   renameDocument: (name: string, newName: string) => Promise<void>;
   deleteDocument: (name: string) => Promise<void>;

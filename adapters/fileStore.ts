@@ -9,6 +9,17 @@ import { deleteIfExists, ensureDirectory } from './fileSystem';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 const UTI_BY_MIME_TYPE = { 'application/json': 'public.json', 'text/plain': 'public.plain-text' };
 
+/** Uses a handle, because on iOS `write` with `append` raises a native exception on a full disk. */
+function writeChunks(file: File, chunks: string[]): void {
+  file.create({ overwrite: true });
+  const handle = file.open();
+  try {
+    for (const chunk of chunks) handle.writeBytes(new TextEncoder().encode(chunk));
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFileStore(namespace: string): FileStore {
   const getDocument = (name: string): File =>
     new File(ensureDirectory(Paths.document, namespace), name);
@@ -28,10 +39,10 @@ export function createFileStore(namespace: string): FileStore {
 
     readBytes: async ({ uri }) => new File(uri).bytes(),
 
-    async shareFile({ name, mimeType, text }) {
+    async shareFile({ name, mimeType, chunks }) {
       // The file stays in the cache, because the receiving app may read it after this resolves.
       const file = new File(ensureDirectory(Paths.cache, namespace), name);
-      file.write(text);
+      writeChunks(file, chunks);
       await shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
     },
 
@@ -40,7 +51,7 @@ export function createFileStore(namespace: string): FileStore {
       return file.exists ? { uri: file.uri, name, byteCount: file.size } : null;
     },
 
-    writeDocument: async (name, text) => getDocument(name).write(text),
+    writeDocument: async (name, chunks) => writeChunks(getDocument(name), chunks),
 
     renameDocument: async (name, newName) =>
       getDocument(name).move(getDocument(newName), { overwrite: true }),

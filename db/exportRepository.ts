@@ -64,11 +64,11 @@ function selectChunk(reader: Reader, table: TableName, afterRowId: number): Prom
   );
 }
 
-/** Returns the text of a backup file, with the records in insertion order. */
+/** Returns the text of a backup file in parts, with the records in insertion order. */
 export async function serializeBackup(
   transaction: Transaction,
   onProgress?: ProgressListener,
-): Promise<string> {
+): Promise<string[]> {
   const header = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -95,7 +95,7 @@ export async function serializeBackup(
     }
     parts.push('\n]');
   }
-  return [...parts, '}\n'].join('');
+  return [...parts, '}\n'];
 }
 
 export async function getExportStatus(reader: Reader): Promise<ExportStatus> {

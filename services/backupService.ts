@@ -24,12 +24,12 @@ export async function exportBackup(
   { database, fileStore }: ServiceContext,
   onProgress?: ProgressListener,
 ): Promise<string> {
-  const { text, exportedAt } = await database.runTransaction(async (transaction) => ({
-    text: await serializeBackup(transaction, onProgress),
+  const { chunks, exportedAt } = await database.runTransaction(async (transaction) => ({
+    chunks: await serializeBackup(transaction, onProgress),
     exportedAt: transaction.timestamp,
   }));
   const name = `moxie-cards-${lightFormat(exportedAt, 'yyyy-MM-dd')}.json`;
-  await fileStore.shareFile({ name, mimeType: 'application/json', text });
+  await fileStore.shareFile({ name, mimeType: 'application/json', chunks });
   return exportedAt;
 }
 

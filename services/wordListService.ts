@@ -35,6 +35,6 @@ export async function shareWordList(
   await fileStore.shareFile({
     name: `${sanitizeFileName(title)}.txt`,
     mimeType: 'text/plain',
-    text: formatCardsAsTsv(cards),
+    chunks: [formatCardsAsTsv(cards)],
   });
 }

@@ -17,8 +17,10 @@ CREATE TABLE StudyList (
   nameKey TEXT NOT NULL UNIQUE
 );
 
+-- insertionOrder is the rowid, named so that an index can list it before another column.
 CREATE TABLE Card (
-  id TEXT NOT NULL PRIMARY KEY,
+  insertionOrder INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
   listId TEXT NOT NULL REFERENCES StudyList (id) ON DELETE CASCADE,
   type TEXT NOT NULL CHECK (type IN ('zh', 'en')),
   cue TEXT NOT NULL CHECK (length(cue) BETWEEN 1 AND 200),
@@ -35,15 +37,15 @@ CREATE TABLE Card (
 );
 
 -- Each sort order has one index for all cards and one for a single list.
+-- With searchKey in CardByCreationTime, a search reads the table only for its matches.
 CREATE INDEX CardByReviewTime ON Card (color, lastReviewedAt);
 CREATE INDEX CardByListReviewTime ON Card (listId, color, lastReviewedAt);
-CREATE INDEX CardByCreationTime ON Card (color, createdAt);
+CREATE INDEX CardByCreationTime ON Card (color, createdAt, insertionOrder, searchKey);
 CREATE INDEX CardByListCreationTime ON Card (listId, color, createdAt);
 CREATE INDEX CardByRedCount ON Card (color, redCount);
 CREATE INDEX CardByListRedCount ON Card (listId, color, redCount);
 CREATE INDEX MissedCard ON Card (redCount) WHERE redCount > 0;
 CREATE INDEX CardByDuplicateKey ON Card (listId, duplicateKey);
-CREATE INDEX CardBySearchKey ON Card (color, searchKey);
 
 CREATE TABLE Session (
   id TEXT NOT NULL PRIMARY KEY,

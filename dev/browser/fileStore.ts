@@ -16,8 +16,8 @@ function pickFile(): Promise<FileReference | null> {
   });
 }
 
-async function downloadFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+async function downloadFile({ name, mimeType, chunks }: TextFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
@@ -35,9 +35,9 @@ export function createBrowserFileStore(namespace: string): FileStore {
       return response ? createReference(name, await response.blob()) : null;
     },
 
-    async writeDocument(name, text) {
+    async writeDocument(name, chunks) {
       const cache = await caches.open(namespace);
-      await cache.put(name, new Response(text));
+      await cache.put(name, new Response(new Blob(chunks)));
     },
 
     async renameDocument(name, newName) {
