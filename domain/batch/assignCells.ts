@@ -25,7 +25,7 @@ function hasTone(cell: string): boolean {
 }
 
 /** Matches `ping guo` for 苹果. One toneless syllable may be English: `long`, `you`, `song`. */
-function isTonelessPinyin(cell: string, chineseCell: string): boolean {
+function isTonelessPinyin(cell: string, chineseCell = ''): boolean {
   const words = cell.split(' ');
   const characterCount = getHanCharacters(chineseCell).length;
   return words.length > 1 && words.length === characterCount && words.every(isSyllable);
@@ -35,6 +35,16 @@ function isTonelessPinyin(cell: string, chineseCell: string): boolean {
 function getCandidates(cells: string[]): string[] {
   const candidates = cells.filter((cell) => !isLessonLabel(cell));
   return candidates.length >= 2 ? candidates : cells;
+}
+
+/** Returns the cell that meets the earliest of `preferences`, or else the first cell. */
+function chooseCell(
+  cells: string[],
+  preferences: ((cell: string) => boolean)[],
+): string | undefined {
+  if (cells.length === 1) return cells[0];
+  const metPreference = preferences.find((isPreferred) => cells.some(isPreferred));
+  return metPreference ? cells.find(metPreference) : cells[0];
 }
 
 /** For cells of one script the order is `cue|answer`. A single cell leaves one field empty. */
@@ -59,16 +69,14 @@ function assignChineseCard(rawCells: string[]): CardFields {
   const cells = [...new Set(rawCells.map(removeTraditionalForm))];
   const candidates = getCandidates(cells);
   const answer = candidates.find(isChinese);
-  const latinCells = candidates.filter(isLatin);
-  const [firstLatinCell] = latinCells;
-  if (answer === undefined || firstLatinCell === undefined) return assignByPosition(cells, 'zh');
+  const cue = chooseCell(candidates.filter(isLatin), [
+    isPinyinWithToneMarks,
+    hasToneNumber,
+    hasToneMark,
+    (cell) => isTonelessPinyin(cell, answer),
+  ]);
+  if (answer === undefined || cue === undefined) return assignByPosition(cells, 'zh');
 
-  const cue =
-    latinCells.find(isPinyinWithToneMarks) ??
-    latinCells.find(hasToneNumber) ??
-    latinCells.find(hasToneMark) ??
-    latinCells.find((cell) => isTonelessPinyin(cell, answer)) ??
-    firstLatinCell;
   const usedCells = [cue, answer, findTraditionalColumn(cells, answer)];
   const noteCells = cells
     .filter((cell) => !usedCells.includes(cell))
@@ -89,15 +97,14 @@ function assignEnglishCard(rawCells: string[]): CardFields {
   const words = cells.filter((cell) => !isAnnotation(cell));
   const candidates = getCandidates(words);
   const cue = candidates.find(isChinese);
-  const latinCells = candidates.filter(isLatin);
-  const [firstLatinCell] = latinCells;
-  if (cue === undefined || firstLatinCell === undefined) {
+  const answer = chooseCell(candidates.filter(isLatin), [
+    (cell) => !hasTone(cell) && !isTonelessPinyin(cell, cue),
+  ]);
+  if (cue === undefined || answer === undefined) {
     const noteCells = [...words.slice(2), ...cells.filter(isAnnotation)];
     return { ...assignByPosition(words, 'en'), note: joinNote(noteCells) };
   }
 
-  const answer =
-    latinCells.find((cell) => !hasTone(cell) && !isTonelessPinyin(cell, cue)) ?? firstLatinCell;
   return { cue, answer, note: joinNote(cells.filter((cell) => cell !== cue && cell !== answer)) };
 }
 

@@ -36,11 +36,11 @@ const SYLLABLES = new Set(
 );
 
 const MAX_SYLLABLE_LENGTH = 'zhuangr'.length;
-/** Bounds the backtracking of `splitSyllables`. */
-const MAX_WORD_LENGTH = 32;
+const MAX_WORD_LENGTH = 48;
 
 /** Accepts an erhua `r`, and one tone mark on the correct letter. */
 export function isSyllable(text: string): boolean {
+  if (text.length > MAX_SYLLABLE_LENGTH) return false;
   const spelling = restoreUmlaut(removeToneMarks(text.toLowerCase()));
   const isListed = SYLLABLES.has(spelling) || SYLLABLES.has(spelling.replace(/r$/, ''));
   return isListed && applyTone(text, getTone(text)) === text;
@@ -53,19 +53,21 @@ export function needsApostrophe(syllable: string): boolean {
 
 /** Splits a run of letters into syllables. Returns null when `word` is not Pinyin. */
 export function splitSyllables(word: string): string[] | null {
-  if (word === '') return [];
   if (word.length > MAX_WORD_LENGTH) return null;
+  if (isSyllable(word)) return [word];
 
-  let splitWithoutApostrophe: string[] | null = null;
-  for (let length = Math.min(word.length, MAX_SYLLABLE_LENGTH); length > 0; length -= 1) {
-    const firstSyllable = word.slice(0, length);
-    const laterSyllables = isSyllable(firstSyllable) ? splitSyllables(word.slice(length)) : null;
-    if (laterSyllables === null) continue;
+  // Maps each start index to the best split of the rest of the word.
+  const splitsByIndex = new Map<number, string[]>([[word.length, []]]);
+  for (let startIndex = word.length - 1; startIndex >= 0; startIndex -= 1) {
+    const candidates = [...splitsByIndex]
+      .filter(([endIndex]) => isSyllable(word.slice(startIndex, endIndex)))
+      .map(([endIndex, laterSyllables]) => [word.slice(startIndex, endIndex), ...laterSyllables]);
     // `fangan` is fan + gan, because fang + an would be written with an apostrophe.
-    if (!needsApostrophe(word.slice(length))) return [firstSyllable, ...laterSyllables];
-    splitWithoutApostrophe ??= [firstSyllable, ...laterSyllables];
+    const bestSplit =
+      candidates.find(([, second = '']) => !needsApostrophe(second)) ?? candidates[0];
+    if (bestSplit !== undefined) splitsByIndex.set(startIndex, bestSplit);
   }
-  return splitWithoutApostrophe;
+  return splitsByIndex.get(0) ?? null;
 }
 
 /** Returns the number of syllables in `text`, or 0 when any Latin word in it is not Pinyin. */
