@@ -60,7 +60,7 @@ export function CardBoxScreen({ navigation, route }: StackScreenProps<'CardBox'>
   const header = (
     <>
       <SelectionHeader title={title} selection={selection} onExit={navigation.goBack}>
-        {isLandscape && <View style={tw`flex-[1.4]`}>{searchField}</View>}
+        {isLandscape && <View style={tw`flex-1`}>{searchField}</View>}
         {!selectedIds && (
           <>
             <IconButton

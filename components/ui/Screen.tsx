@@ -54,7 +54,9 @@ export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactEl
   const padding = useContentPadding(screenProps.isWide);
   return (
     <Screen {...screenProps}>
-      <ScrollView contentContainerStyle={[tw`grow gap-4`, padding]}>{children}</ScrollView>
+      <ScrollView tabIndex={0} contentContainerStyle={[tw`grow gap-4`, padding]}>
+        {children}
+      </ScrollView>
     </Screen>
   );
 }
