@@ -1,17 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { type ReactElement, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { FONT_SOURCES } from '@/constants/fonts';
 import { DatabaseContext } from '@/contexts/DatabaseContext';
 import { SettingsContext } from '@/contexts/SettingsContext';
 import { useStartup } from '@/hooks/useStartup';
 import { getDeviceLanguage } from '@/lib/deviceLanguage';
-import { createI18n } from '@/lib/i18n';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { LanguageProvider } from './providers/LanguageProvider';
 import { OverlayProvider } from './providers/OverlayProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { ToastProvider } from './providers/ToastProvider';
@@ -22,7 +21,6 @@ export function AppContent(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });
   const { result, settings, retryStartup } = useStartup();
   const language = settings.onboardingDone ? settings.uiLanguage : getDeviceLanguage();
-  const i18n = useMemo(() => createI18n(language), [language]);
 
   function renderScreens(): ReactElement | null {
     if (result === undefined || (!areFontsLoaded && fontError === null)) return null;
@@ -33,7 +31,7 @@ export function AppContent(): ReactElement {
   }
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <LanguageProvider language={language}>
       <ThemeProvider appearance={settings.appearance}>
         <ErrorBoundary>
           <DatabaseContext value={result?.status === 'ready' ? result.database : null}>
@@ -45,6 +43,6 @@ export function AppContent(): ReactElement {
           </DatabaseContext>
         </ErrorBoundary>
       </ThemeProvider>
-    </I18nextProvider>
+    </LanguageProvider>
   );
 }

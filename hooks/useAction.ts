@@ -50,7 +50,7 @@ export function useAction<Input = void, Result = void>(
   };
 }
 
-/** An action that changes stored data. The visible screen is current before `onSuccess`. */
+/** An action that changes stored data. The focused screen then reads its data again. */
 export function useWriteAction<Input = void, Result = void>(
   writeData: (input: Input) => Promise<Result>,
 ): Action<Input, Result> {
@@ -60,7 +60,7 @@ export function useWriteAction<Input = void, Result = void>(
       return await writeData(input);
     } finally {
       // An operation that also changes files can fail after its commit.
-      await queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
+      void queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY] });
     }
   });
 }

@@ -1,6 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
-import { useDatabase } from '@/contexts/DatabaseContext';
 import {
   correctRating,
   quitSession,
@@ -13,8 +10,7 @@ import type { CardColor } from '@/domain/card/color';
 import type { Round, RoundRequest } from '@/domain/round/round';
 import { beginRound } from '@/store/roundStore';
 
-import { type Action, useAction, useTransaction } from './useAction';
-import { STORED_DATA_KEY } from './useDatabaseQuery';
+import { type Action, useTransaction } from './useAction';
 
 /** Returns a function that stores the session and its scope, then fills the round store. */
 export function useStartRound(request: RoundRequest, onStarted: () => void): () => void {
@@ -32,17 +28,8 @@ export function useStartRound(request: RoundRequest, onStarted: () => void): () 
   return () => createSession.run(undefined, handleSession);
 }
 
-/** Practice shows no stored data, so a rating marks it stale without reading any of it again. */
 export function useRateSessionItem(): Action<RatingRequest, string | null> {
-  const database = useDatabase();
-  const queryClient = useQueryClient();
-  return useAction(async (request: RatingRequest) => {
-    const nextItemId = await database.runTransaction((transaction) =>
-      rateSessionItem(transaction, request),
-    );
-    await queryClient.invalidateQueries({ queryKey: [STORED_DATA_KEY], refetchType: 'none' });
-    return nextItemId;
-  });
+  return useTransaction(rateSessionItem);
 }
 
 export function useQuitSession(): Action<string> {

@@ -13,10 +13,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FallbackScreen } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { getDurationSeconds } from '@/domain/round/session';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useDeleteSession, useSessionDetail } from '@/hooks/useHistory';
 
 export function HistoryDetailScreen({

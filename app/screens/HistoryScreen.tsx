@@ -13,9 +13,9 @@ import { FallbackScreen } from '@/components/ui/QueryFallback';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { useContentPadding } from '@/components/ui/useWindowLayout';
 import { VirtualizedList } from '@/components/ui/VirtualizedList';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { hasActivity } from '@/domain/history/activity';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useActivity, useSessionPages } from '@/hooks/useHistory';
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {

@@ -7,6 +7,7 @@ import { ProgressDialog } from '@/components/ui/ProgressDialog';
 import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Surface } from '@/components/ui/Surface';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import {
   type Backup,
@@ -17,7 +18,6 @@ import {
   type RecordCounts,
 } from '@/domain/backup/backup';
 import { useImportBackup } from '@/hooks/useBackup';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { ImportReportDialog } from './ImportReportDialog';
 import { RecordTable } from './RecordTable';

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Dialog } from '@/components/ui/Dialog';
 import { ProgressDialog } from '@/components/ui/ProgressDialog';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { countRecords } from '@/domain/backup/backup';
 import { useBackupFile, useRecoverDatabase } from '@/hooks/useBackup';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { describeBackupError } from './describeBackupError';
 

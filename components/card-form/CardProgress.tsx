@@ -6,9 +6,9 @@ import { ColorBadge } from '@/components/colors/ColorBadges';
 import { SectionHeader, SectionLabel } from '@/components/ui/Section';
 import { RowGroup } from '@/components/ui/Surface';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CardDetail } from '@/hooks/useCards';
-import { useFormatters } from '@/hooks/useFormatters';
 
 export function CardProgress({ card, ratings }: CardDetail): ReactElement {
   const { t } = useTranslation();

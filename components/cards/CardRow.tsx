@@ -10,9 +10,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Caption, Typography } from '@/components/ui/Typography';
 import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { TYPE_SYMBOLS } from '@/constants/cardSymbols';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ListedCard } from '@/domain/card/card';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { CardText } from './CardText';
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Surface } from '@/components/ui/Surface';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { addCounts, CARD_COLORS, getTotalCount, ZERO_COUNTS } from '@/domain/card/color';
 import type { DayActivity } from '@/domain/history/activity';
-import { useFormatters } from '@/hooks/useFormatters';
 
 const MAX_BAR_HEIGHT = 92;
 

@@ -9,9 +9,9 @@ import { SectionLabel } from '@/components/ui/Section';
 import { SURFACE_CLASSES } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getDurationSeconds, type SessionSummary } from '@/domain/round/session';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { formatCardCount, formatListNames } from './sessionText';
 

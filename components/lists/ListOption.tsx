@@ -5,9 +5,9 @@ import { CountBadges } from '@/components/colors/ColorBadges';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { type ColorCounts, DUE_COLORS } from '@/domain/card/color';
-import { useFormatters } from '@/hooks/useFormatters';
 
 interface ListOptionProps {
   name: string;

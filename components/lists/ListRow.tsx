@@ -8,10 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SURFACE_CLASSES } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { CARD_COLORS, getTotalCount } from '@/domain/card/color';
 import type { ListSummary } from '@/domain/list/list';
-import { useFormatters } from '@/hooks/useFormatters';
 
 interface ListRowProps {
   list: ListSummary;

@@ -5,10 +5,10 @@ import type { FileReference } from '@/adapters/adapters';
 import { ExportDialogs } from '@/components/backup/ExportDialogs';
 import { MenuRow } from '@/components/ui/Row';
 import { RowSection } from '@/components/ui/Section';
+import { useFormatters } from '@/contexts/FormattersContext';
 import type { ImportMode } from '@/domain/backup/backup';
 import { usePickFile, useSnapshot } from '@/hooks/useBackup';
 import { useExportFlow } from '@/hooks/useExportFlow';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
 
 import { DeleteAllDialog } from './DeleteAllDialog';

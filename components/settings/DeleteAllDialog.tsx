@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { LITERAL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { isDeleteConfirmation } from '@/domain/settings/isDeleteConfirmation';
 import { useDeleteAllData, useRecordCounts } from '@/hooks/useBackup';
-import { useFormatters } from '@/hooks/useFormatters';
 
 interface DeleteAllDialogProps {
   onExport: () => void;
