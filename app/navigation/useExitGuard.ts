@@ -1,4 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 export interface ExitGuard {
@@ -12,6 +18,7 @@ export interface ExitGuard {
 /** Intercepts the header button, Android Back and the iOS back gesture while `isEnabled`. */
 export function useExitGuard(isEnabled: boolean): ExitGuard {
   const navigation = useNavigation();
+  const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isAllowedRef = useRef(false);
 
@@ -20,16 +27,25 @@ export function useExitGuard(isEnabled: boolean): ExitGuard {
     else setPendingAction(action);
   });
 
+  function runWithoutPrompt(exitScreen: () => void): void {
+    // A second exit would also remove the previous screen.
+    if (isAllowedRef.current) return;
+    isAllowedRef.current = true;
+    exitScreen();
+  }
+
   return {
     isPrompting: pendingAction !== null,
-    cancelExit: () => setPendingAction(null),
+    runWithoutPrompt,
+    cancelExit() {
+      setPendingAction(null);
+      // A later screen can request the exit by returning to Home.
+      if (!navigation.isFocused())
+        navigation.dispatch(StackActions.popTo(route.name, route.params));
+    },
     confirmExit() {
       setPendingAction(null);
-      if (pendingAction !== null && navigation.isFocused()) navigation.dispatch(pendingAction);
-    },
-    runWithoutPrompt(exitScreen) {
-      isAllowedRef.current = true;
-      exitScreen();
+      if (pendingAction !== null) runWithoutPrompt(() => navigation.dispatch(pendingAction));
     },
   };
 }
