@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { CardContent, CardFields } from '@/domain/card/card';
 import {
@@ -61,7 +62,10 @@ export function useCardForm(initialContent: CardContent): CardForm {
     getError: (field) => (touchedFields.includes(field) ? errors[field] : null),
     validateFields() {
       setTouchedFields(FIELD_NAMES);
-      return findCardError(content) === null;
+      const isValid = findCardError(content) === null;
+      // On a small phone the keyboard can cover the error.
+      if (!isValid) Keyboard.dismiss();
+      return isValid;
     },
     clearFields() {
       pinyinInput.focusField();

@@ -41,6 +41,7 @@ export const en = {
   colors: { red: 'Red', yellow: 'Yellow', green: 'Green' },
   colorMeanings: { red: 'Still learning', yellow: 'Review again', green: 'Mastered' },
   cardTypes: { zh: 'Chinese', en: 'English' },
+  cardTypeLabels: { zh: '中 Chinese', en: 'EN English' },
   errors: {
     save: 'Could not save – free some space',
     readTitle: 'Could not load this page',

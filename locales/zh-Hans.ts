@@ -43,7 +43,8 @@ export const zhHans: Translation = {
   },
   colors: { red: '红色', yellow: '黄色', green: '绿色' },
   colorMeanings: { red: '还在学', yellow: '再复习', green: '已掌握' },
-  cardTypes: { zh: '语文', en: '英语' },
+  cardTypes: { zh: '中文', en: '英文' },
+  cardTypeLabels: { zh: '中文字词', en: '英文单词' },
   errors: {
     save: '保存失败，请清理一些存储空间',
     readTitle: '这一页没能打开',

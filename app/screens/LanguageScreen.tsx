@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { OptionGroup } from '@/components/ui/OptionGroup';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 import { useUpdateSettings } from '@/hooks/useSettings';
@@ -16,6 +17,7 @@ import { LANGUAGE_OPTIONS } from '@/locales/languageNames';
 export function LanguageScreen(): ReactElement {
   const { tw } = useTheme();
   const { height } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
   const updateSettings = useUpdateSettings();
   const [uiLanguage, setUiLanguage] = useState(getDeviceLanguage);
   // The screen previews the selected language before it is stored.
@@ -34,25 +36,27 @@ export function LanguageScreen(): ReactElement {
 
   return (
     <ScrollScreen footer={footer}>
-      <View style={tw`grow items-center justify-center gap-1`}>
-        <Logo width={Math.min(320, height / 3)} />
-        <Typography role="heading" variant="display">
-          {t('appName')}
-        </Typography>
-        <Typography color="secondaryText" isCentered>
-          {t('onboarding.tagline')}
-        </Typography>
-      </View>
-      <View style={tw`gap-3`}>
-        <Typography role="heading" variant="subheading">
-          {t('onboarding.choose')}
-        </Typography>
-        <OptionGroup
-          label={t('settings.language')}
-          options={LANGUAGE_OPTIONS}
-          value={uiLanguage}
-          onChange={setUiLanguage}
-        />
+      <View style={[tw`grow gap-4`, isShort && tw`flex-row items-center`]}>
+        <View style={tw`grow items-center justify-center gap-1`}>
+          <Logo width={Math.min(320, height / 3)} />
+          <Typography role="heading" variant="display">
+            {t('appName')}
+          </Typography>
+          <Typography color="secondaryText" isCentered>
+            {t('onboarding.tagline')}
+          </Typography>
+        </View>
+        <View style={[tw`gap-3`, isShort && tw`w-1/2`]}>
+          <Typography role="heading" variant="subheading">
+            {t('onboarding.choose')}
+          </Typography>
+          <OptionGroup
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            value={uiLanguage}
+            onChange={setUiLanguage}
+          />
+        </View>
       </View>
     </ScrollScreen>
   );

@@ -33,6 +33,7 @@ export function EnglishAnswer({ cue, answer, area }: EnglishAnswerProps): ReactE
     minFontSize: 22,
     maxFontSize: Math.min(104, area.width / 4.4),
   });
+  const lineWidth = fontSize < 48 ? 1 : 2;
   const lineCount = Math.max(1, Math.round(textHeight / (fontSize * CARD_LINE_HEIGHT)));
 
   return (
@@ -50,8 +51,8 @@ export function EnglishAnswer({ cue, answer, area }: EnglishAnswerProps): ReactE
                 <View
                   key={offset}
                   style={[
-                    tw`absolute inset-x-0 -mt-px h-[1.5px] bg-${color}`,
-                    { top: offset * fontSize },
+                    tw`absolute inset-x-0 bg-${color}`,
+                    { top: offset * fontSize - lineWidth / 2, height: lineWidth },
                   ]}
                 />
               ))}

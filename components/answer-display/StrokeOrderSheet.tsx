@@ -28,13 +28,10 @@ export function StrokeOrderSheet({
   const [strokeIndex, setStrokeIndex] = useState(0);
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const { strokes, medians } = characterStrokes;
+  // After the animation, `strokeIndex` is past the last stroke and the character is complete.
+  const position = Math.min(strokeIndex + 1, strokes.length);
   const outline = strokes[strokeIndex];
   const median = medians[strokeIndex];
-
-  function showNextStroke(): void {
-    if (strokeIndex + 1 < strokes.length) setStrokeIndex(strokeIndex + 1);
-    else setIsPlaying(false);
-  }
 
   function pauseAtStroke(index: number): void {
     setStrokeIndex(index);
@@ -49,7 +46,7 @@ export function StrokeOrderSheet({
   return (
     <Sheet
       title={t('strokes.title')}
-      subtitle={t('strokes.position', { position: strokeIndex + 1, total: strokes.length })}
+      subtitle={t('strokes.position', { position, total: strokes.length })}
       onClose={onClose}
     >
       <View style={tw`items-center gap-5 pb-4`}>
@@ -63,7 +60,7 @@ export function StrokeOrderSheet({
               key={strokeIndex}
               outline={outline}
               median={median}
-              onFinish={showNextStroke}
+              onFinish={() => setStrokeIndex(strokeIndex + 1)}
             />
           ) : null}
         </StrokeStep>

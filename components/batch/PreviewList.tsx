@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '@/components/ui/useWindowLayout';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -8,6 +9,9 @@ import type { CardType } from '@/domain/card/card';
 
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
+
+/** Keeps the cursor above the footer, which rises with the keyboard. */
+const FOOTER_CLEARANCE = 100;
 
 interface PreviewListProps {
   rows: BatchRow[];
@@ -30,6 +34,9 @@ export function PreviewList({ rows, type, onEditRow, children }: PreviewListProp
   return (
     <FlatList
       data={visibleRows}
+      renderScrollComponent={(props) => (
+        <KeyboardAwareScrollView {...props} bottomOffset={FOOTER_CLEARANCE} />
+      )}
       initialNumToRender={8}
       windowSize={3}
       // On Android, clipping would take the focus from the text box in the header.

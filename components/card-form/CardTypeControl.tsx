@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TYPE_SYMBOLS } from '@/constants/cardSymbols';
 import { CARD_TYPES, type CardType } from '@/domain/card/card';
 
 interface CardTypeControlProps {
@@ -14,7 +13,7 @@ export function CardTypeControl(props: CardTypeControlProps): ReactElement {
   const { t } = useTranslation();
   const options = CARD_TYPES.map((value) => ({
     value,
-    label: `${TYPE_SYMBOLS[value]} ${t(`cardTypes.${value}`)}`,
+    label: t(`cardTypeLabels.${value}`),
   }));
   return <SegmentedControl label={t('cardForm.type')} options={options} {...props} />;
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { SectionLabel } from '@/components/ui/Section';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { MAX_WORKSHEET_CARDS } from '@/domain/worksheet/renderWorksheet';
@@ -23,6 +25,7 @@ export function SelectionFooter({
 }: SelectionFooterProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isShort } = useWindowLayout();
   const showToast = useToast();
   const printWorksheet = usePrintWorksheet(worksheetTitle);
   const [action, setAction] = useState<'moveToList' | 'delete' | null>(null);
@@ -37,6 +40,7 @@ export function SelectionFooter({
 
   return (
     <View style={tw`w-full max-w-[560px] gap-1 self-center`}>
+      {!isShort && <SectionLabel title={t('cardActions.moveToColor')} />}
       <MoveToColorPicker cardIds={cardIds} color={null} onDone={onDone} />
       <View style={tw`flex-row flex-wrap justify-around gap-x-3`}>
         <Button

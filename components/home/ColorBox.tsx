@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconLabel, NARROW_FONT_SCALE } from '@/components/ui/IconLabel';
 import { Caption, Typography } from '@/components/ui/Typography';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { COLOR_ICONS } from '@/constants/cardSymbols';
 import { SHADOWS } from '@/constants/colors';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -16,6 +17,11 @@ const DRAWN_CARDS = [
   { minCount: 1, top: 14, rotate: '-2deg' },
 ];
 
+const SIZES = {
+  phone: { fontSize: 34, lineHeight: 44, labelVariant: 'label' },
+  tablet: { fontSize: 46, lineHeight: 68, labelVariant: 'subheading' },
+} as const;
+
 interface ColorBoxProps {
   color: CardColor;
   count: number;
@@ -24,6 +30,7 @@ interface ColorBoxProps {
 export function ColorBox({ color, count }: ColorBoxProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const size = useWindowLayout().isTablet ? SIZES.tablet : SIZES.phone;
   return (
     <View style={tw`pt-[42px]`}>
       <View style={tw`absolute inset-x-1 top-7 h-10 rounded-xl bg-${color}Solid`}>
@@ -47,15 +54,19 @@ export function ColorBox({ color, count }: ColorBoxProps): ReactElement {
         ]}
       >
         <Typography
-          variant={count < 1000 ? 'display' : 'title'}
+          variant="display"
           color={`${color}OnSolid`}
           numberOfLines={1}
-          adjustsFontSizeToFit
-          style={tw`leading-[44px]`}
+          allowFontScaling={false}
+          style={{
+            fontSize: size.fontSize * (count < 1000 ? 1 : 0.75),
+            lineHeight: size.lineHeight,
+          }}
         >
           {count}
         </Typography>
         <IconLabel
+          variant={size.labelVariant}
           icon={COLOR_ICONS[color]}
           label={t(`colors.${color}`)}
           color={`${color}OnSolid`}

@@ -35,7 +35,7 @@ export function ColorBoxes({ counts, onOpen }: ColorBoxesProps): ReactElement {
 export function EmptyBoxes(): ReactElement {
   const { tw } = useTheme();
   return (
-    <View aria-hidden style={tw`w-full max-w-80 flex-row gap-2.5 pb-2`}>
+    <View aria-hidden style={tw`w-full flex-row gap-2.5 px-4 pb-2`}>
       {CARD_COLORS.map((color) => (
         <View key={color} style={tw`flex-1`}>
           <ColorBox color={color} count={0} />

@@ -29,7 +29,7 @@ export function HomeColumns({
   children,
 }: HomeColumnsProps): ReactElement {
   const { tw } = useTheme();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isLandscape } = useWindowLayout();
   const { data: missedCards = [] } = useMostMissedCards(listIds, isTablet ? 8 : 3);
   const { data: days = [] } = useActivity();
   const hasChart = isTablet && hasActivity(days);
@@ -39,9 +39,12 @@ export function HomeColumns({
   return (
     <ScrollScreen header={header} isWide={hasTwoColumns}>
       <View style={hasTwoColumns ? tw`flex-row gap-7` : tw`gap-2`}>
-        <View style={columnStyle}>{children}</View>
         <View style={columnStyle}>
-          {hasChart && <ActivityChart days={days} />}
+          {children}
+          {hasChart && !isLandscape && <ActivityChart days={days} />}
+        </View>
+        <View style={columnStyle}>
+          {hasChart && isLandscape && <ActivityChart days={days} />}
           {missedCards.length > 0 && (
             <MostMissedSection
               cards={missedCards}

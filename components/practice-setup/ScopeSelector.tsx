@@ -7,15 +7,18 @@ import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Section';
 import { VirtualizedSheet } from '@/components/ui/Sheet';
 import { RowGroup } from '@/components/ui/Surface';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { ListSummary } from '@/domain/list/list';
 
-const MAX_ROW_COUNT = 4;
-
 /** Selected lists come first. With more lists than rows, the last row opens all of them. */
-function getVisibleListIds(lists: ListSummary[], selectedIds: ReadonlySet<string>): string[] {
+function getVisibleListIds(
+  lists: ListSummary[],
+  selectedIds: ReadonlySet<string>,
+  maxRowCount: number,
+): string[] {
   const listIds = lists.map((list) => list.id);
-  if (listIds.length <= MAX_ROW_COUNT) return listIds;
-  return [...new Set([...selectedIds, ...listIds])].slice(0, MAX_ROW_COUNT - 1);
+  if (listIds.length <= maxRowCount) return listIds;
+  return [...new Set([...selectedIds, ...listIds])].slice(0, maxRowCount - 1);
 }
 
 interface ScopeSelectorProps {
@@ -26,8 +29,11 @@ interface ScopeSelectorProps {
 
 export function ScopeSelector({ lists, selectedIds, onChange }: ScopeSelectorProps): ReactElement {
   const { t } = useTranslation();
+  const maxRowCount = useWindowLayout().isTablet ? 5 : 4;
   // Stored, so that a row does not move or disappear when it is deselected.
-  const [visibleIds, setVisibleIds] = useState(() => getVisibleListIds(lists, selectedIds));
+  const [visibleIds, setVisibleIds] = useState(() =>
+    getVisibleListIds(lists, selectedIds, maxRowCount),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAllSelected = selectedIds.size === lists.length;
 
@@ -39,7 +45,7 @@ export function ScopeSelector({ lists, selectedIds, onChange }: ScopeSelectorPro
 
   function closeSheet(): void {
     setIsSheetOpen(false);
-    setVisibleIds(getVisibleListIds(lists, selectedIds));
+    setVisibleIds(getVisibleListIds(lists, selectedIds, maxRowCount));
   }
 
   function renderOption(list: ListSummary): ReactElement {

@@ -9,7 +9,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
-import { TYPE_SYMBOLS } from '@/constants/cardSymbols';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CardContent, CardType } from '@/domain/card/card';
 import type { StrokesByCharacter } from '@/domain/strokes/strokes';
@@ -39,7 +38,7 @@ function FaceFrame({ type, action, children }: FaceFrameProps): ReactElement {
     <View style={tw`flex-1 overflow-hidden rounded-3xl border border-border bg-surface`}>
       <ScrollView tabIndex={0} contentContainerStyle={tw`grow px-5 pb-5 pt-3`}>
         <View style={tw`min-h-11 flex-row items-center justify-between`}>
-          <Badge label={`${TYPE_SYMBOLS[type]} ${t(`cardTypes.${type}`)}`} />
+          <Badge label={t(`cardTypeLabels.${type}`)} />
           {action}
         </View>
         <View style={tw`grow justify-center gap-4`}>{children}</View>
