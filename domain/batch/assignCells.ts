@@ -16,8 +16,8 @@ import {
 const TRADITIONAL_FORM = / ?\[[^\]a-z]+\]$/i;
 const TRAILING_PHONETICS = /(?: \/[^/]+\/|\[[^\]]+\])$/;
 
-function joinNote(cells: string[]): string | null {
-  return cells.join('; ') || null;
+export function joinNote(cells: (string | null)[]): string | null {
+  return cells.filter(Boolean).join('; ') || null;
 }
 
 function hasTone(cell: string): boolean {

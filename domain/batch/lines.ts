@@ -1,6 +1,7 @@
 import { normalizeText, normalizeUnicode } from '@/domain/text/normalizeText';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+const QUOTED_FIELD = /(?<=^|[,;\t])"[^"\t|]*(?:""[^"\t|]*)*"(?=[,;\t]|$)/gm;
 /** `sep=` is the delimiter declaration that Excel reads. */
 const COMMENT = /^\s*(?:#|\/\/|sep=.$)/;
 const TABLE_RULE = /^(?=.*[-=_*—])[-=_*—+:|｜\s]{3,}$/;
@@ -10,8 +11,12 @@ const LIST_NUMBER = /^ *(?:[(（]?[\d０-９]{1,4}(?:[.．](?![\d０-９])|[、)
 const ROW_NUMBER = /^[\d０-９]+[.．、]?$/;
 const QUOTED_CELL = /^"[^"]*(?:""[^"]*)*"$/;
 
+/** A line break inside a quoted spreadsheet cell does not end the line. */
 export function splitLines(text: string): string[] {
-  return normalizeUnicode(text).split(LINE_BREAK);
+  return normalizeUnicode(text)
+    .replace(LINE_BREAK, '\n')
+    .replace(QUOTED_FIELD, (field) => field.replaceAll('\n', ' '))
+    .split('\n');
 }
 
 export function isHeading(line: string): boolean {
@@ -32,15 +37,18 @@ export function parseCell(rawCell: string): string {
   return QUOTED_CELL.test(cell) ? cell.slice(1, -1).replaceAll('""', '"').trim() : cell;
 }
 
-export function dropRowNumber(cells: string[]): string[] {
-  return ROW_NUMBER.test(cells[0] ?? '') ? cells.slice(1) : cells;
+/** Drops empty cells and a leading row number. */
+export function getDataCells(cells: string[]): string[] {
+  const filledCells = cells.filter((cell) => cell !== '');
+  return ROW_NUMBER.test(filledCells[0] ?? '') ? filledCells.slice(1) : filledCells;
 }
 
-/** Returns the nonempty cells of `line`, without list markup or a row number. */
+/** Returns the cells of `line` by column index, so empty cells are included. */
 export function splitCells(line: string): string[] {
   const content = stripListMarkup(line).trim();
-  const cells = content.split(content.includes('\t') ? '\t' : /[|｜]/).map(parseCell);
-  return dropRowNumber(cells.filter((cell) => cell !== ''));
+  if (!content.includes('\t')) return content.split(/[|｜]/).map(parseCell);
+  const leadingTabs = /^\t*/.exec(line)?.[0] ?? '';
+  return (leadingTabs + content).split('\t').map(parseCell);
 }
 
 export function joinCells(cells: string[]): string {

@@ -57,6 +57,28 @@ test.each(['# Unit 1', '// Week 3', '|---|:-:|', '拼音\t汉字', '序号|生�
   },
 );
 
+test('a column that the header calls a note is never the answer', () => {
+  expect(parseBatch('note|meaning|word\nfruit|梨|pear', 'en')[1]).toMatchObject({
+    answer: 'pear',
+    note: 'fruit',
+  });
+});
+
+test('a meaning does not replace an empty cell in the Pinyin column', () => {
+  expect(parseBatch('拼音\t词语\t英文\n\t花\tflower', 'zh')[1]).toMatchObject({
+    reason: 'cueEmpty',
+    note: 'flower',
+  });
+});
+
+test('a quoted cell may contain a line break', () => {
+  expect(parseBatch('坐下\t"sit\r\ndown"', 'en')).toMatchObject([{ answer: 'sit down' }]);
+});
+
+test('an unbalanced quote does not join lines', () => {
+  expect(parseBatch('梨\t"pear\n桃\tpeach"', 'en')).toHaveLength(2);
+});
+
 test('a repeated header is a heading too', () => {
   const rows = parseBatch('中文|English\n梨|pear\n中文|English', 'en');
   expect(rows.map((row) => row.status)).toEqual(['heading', 'valid', 'heading']);

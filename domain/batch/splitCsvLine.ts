@@ -2,15 +2,9 @@ import { parse } from 'papaparse';
 
 import { hasMixedScripts, isChinese, isLatin, isTitle, maskBrackets } from './cellKinds';
 import { isHeaderRow } from './headerRow';
-import { dropRowNumber } from './lines';
+import { getDataCells } from './lines';
 
 const DELIMITERS = [',', ';', '，', '；'];
-const QUOTED_FIELD = /(?<=^|[,;])"[^"\t|]*(?:""[^"\t|]*)*"(?=[,;]|$)/gm;
-
-/** Puts a quoted field that contains line breaks on one line. */
-export function joinMultilineFields(text: string): string {
-  return text.replace(QUOTED_FIELD, (field) => field.replaceAll('\n', ' '));
-}
 
 /** In `Yes, please,好的` the comma that a space follows is punctuation. */
 function joinSpacedFields(fields: string[], delimiter: string): string[] {
@@ -19,7 +13,8 @@ function joinSpacedFields(fields: string[], delimiter: string): string[] {
 
   const cells: string[] = [];
   for (const field of fields) {
-    cells.push(field.startsWith(' ') ? `${cells.pop() ?? ''}${delimiter}${field}` : field);
+    const isContinuation = field.startsWith(' ') && isLatin(field) && isLatin(cells.at(-1) ?? '');
+    cells.push(isContinuation ? `${cells.pop()}${delimiter}${field}` : field);
   }
   return cells;
 }
@@ -37,8 +32,7 @@ function parseCells(line: string, delimiter: string): string[] {
 
 /** Distinguishes a CSV row from a sentence or a sequence of words with the same punctuation. */
 function isCsvRow(line: string, fields: string[]): boolean {
-  const filledFields = fields.filter((field) => field !== '');
-  const cells = dropRowNumber(filledFields);
+  const cells = getDataCells(fields);
   if (fields.length < 2) return false;
   if (isHeaderRow(cells)) return true;
   if (cells.length <= 2 && isTitle(line)) return false;
@@ -51,7 +45,7 @@ function isCsvRow(line: string, fields: string[]): boolean {
   return cells.length <= 1 || (cells.length === 2 && cells.every(isLatin) && /[,;]\S/.test(line));
 }
 
-/** Returns the nonempty cells of a CSV row, or null when `line` is not one. */
+/** Returns the cells of a CSV row, or null when `line` is not one. */
 export function splitCsvLine(line: string): string[] | null {
   const rows = DELIMITERS.map((delimiter) => ({
     delimiter,
@@ -59,5 +53,5 @@ export function splitCsvLine(line: string): string[] | null {
   })).filter(({ fields }) => isCsvRow(line, fields));
   // In `猫;cat;small, furry` the delimiter is the mark that no space follows.
   const row = rows.find(({ delimiter }) => !line.includes(`${delimiter} `)) ?? rows[0];
-  return row?.fields.filter((field) => field !== '') ?? null;
+  return row?.fields ?? null;
 }
