@@ -1,4 +1,5 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { CARD_TYPES } from '@/domain/card/card';
@@ -18,10 +19,10 @@ import { normalizeText } from '@/domain/text/normalizeText';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
 
 const ISO_TIMESTAMP =
-  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-][01]\d:[0-5]\d)$/;
-const STORED_TIMESTAMP_SUFFIX = /\.\d{3}Z$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])[T ](?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-][01]\d:?[0-5]\d)$/;
+const STORED_TIMESTAMP_SUFFIX = /T.{8}\.\d{3}Z$/;
 
-/** `Date.parse` accepts February 30 and moves it to March. */
+/** Rejects February 30 without parsing each of a large backup's timestamps. */
 function isCalendarDate(timestamp: string): boolean {
   const day = Number(timestamp.slice(8, 10));
   return day <= 28 || day <= getDaysInMonth(`${timestamp.slice(0, 8)}15`);
@@ -29,7 +30,7 @@ function isCalendarDate(timestamp: string): boolean {
 
 /** Timestamps are stored in one UTC format, so that SQL compares them as text. */
 function convertToUtc(timestamp: string): string {
-  return STORED_TIMESTAMP_SUFFIX.test(timestamp) ? timestamp : new Date(timestamp).toISOString();
+  return STORED_TIMESTAMP_SUFFIX.test(timestamp) ? timestamp : parseISO(timestamp).toISOString();
 }
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());

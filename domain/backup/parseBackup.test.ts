@@ -21,6 +21,10 @@ test.each([
       settings: { uiLanguage: 'en', roundSize: 10, onboardingDone: true, lastScopeListIds: [] },
     }),
   ],
+  [
+    'a timestamp with a space and a compact offset',
+    stringifyWithCard({ createdAt: '2027-01-04 23:00:00+0800' }),
+  ],
 ])('a file with %s equals the clean file', (_, text) => {
   expect(parseBackup(text)).toEqual(BACKUP);
 });

@@ -17,12 +17,12 @@ footer { margin-top: 6mm; color: #626862; font-size: 9.5pt; text-align: center; 
 .blank { display: inline-block; width: 27mm; margin: 0 2mm 0 1mm; border-bottom: 0.2mm solid; }
 .number { margin-right: 1.5mm; color: #626862; font-size: 7.5pt; }
 .word, .phrase, .answer { display: inline-block; max-width: 100%; break-inside: avoid; }
-.word { position: relative; margin: 0 1mm 4mm 0; padding-left: 6mm; vertical-align: bottom; }
+.word { position: relative; margin-bottom: 4mm; padding-left: 6mm; vertical-align: bottom; }
 .word .number { position: absolute; top: 1.6mm; left: 0; width: 5.5mm; text-align: right; }
 .cue { text-align: center; }
 .row { display: flex; align-items: flex-end; gap: 0.6mm; }
-.cell { width: 15mm; text-align: center; white-space: nowrap; }
-.cell svg { display: block; width: 15mm; height: 15mm; }
+.cell { width: 14.5mm; text-align: center; white-space: nowrap; }
+.cell svg { display: block; width: 14.5mm; height: 14.5mm; }
 .phrase { width: 50%; padding: 0 3mm 5mm; vertical-align: bottom; }
 .phrase.wide { width: 100%; }
 .ruling { margin-top: 1mm; border-top: 0.25mm solid #9CC79F; }
