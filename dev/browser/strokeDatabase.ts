@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import initSqlJs from 'sql.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqlJsWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqlConnection } from '@/adapters/adapters';
