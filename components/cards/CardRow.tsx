@@ -47,6 +47,13 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactElement 
     detail === 'lastReview' ? lastReview : t('mostMissed.missedCount', { count: card.redCount });
   const location = hasLocation ? [t(`colors.${card.color}`), card.listName] : [];
 
+  const details = (
+    <View style={tw`gap-1 ${isStacked ? 'items-start' : 'items-end'}`}>
+      {hasLocation && <ColorBadge color={card.color} />}
+      <Caption>{detailText}</Caption>
+    </View>
+  );
+
   return (
     <Surface style={[tw`flex-row items-center`, isSelected && tw`border-primary`]}>
       <Touchable
@@ -67,14 +74,9 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactElement 
         <View style={tw`flex-1`}>
           <CardText cue={card.cue} answer={card.answer} numberOfLines={1} />
           {hasLocation && <Caption numberOfLines={1}>{card.listName}</Caption>}
-          {isStacked && <Caption>{detailText}</Caption>}
+          {isStacked && details}
         </View>
-        {(hasLocation || !isStacked) && (
-          <View style={tw`items-end gap-1`}>
-            {hasLocation && <ColorBadge color={card.color} />}
-            {!isStacked && <Caption>{detailText}</Caption>}
-          </View>
-        )}
+        {!isStacked && details}
         {isSelecting && (
           <View style={tw`pr-3`}>
             <SelectionMark isSelected={isSelected} />

@@ -60,7 +60,7 @@ export function PracticeControls(): ReactElement {
           </>
         )}
       </View>
-      <View style={tw`min-h-[108px]`}>
+      <View style={tw`min-h-[108px] flex-row`}>
         {card &&
           (isRevealed ? (
             <RatingButtons onRate={(color) => rateCard(card, color)} />

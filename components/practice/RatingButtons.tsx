@@ -17,7 +17,7 @@ export function RatingButtons({ onRate }: { onRate: (color: CardColor) => void }
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <View style={tw`grow flex-row gap-2.5`}>
+    <View style={tw`flex-1 flex-row gap-2.5`}>
       {CARD_COLORS.map((color, index) => {
         const textProps = {
           color: `${color}OnSolid`,
@@ -25,12 +25,12 @@ export function RatingButtons({ onRate }: { onRate: (color: CardColor) => void }
           maxFontSizeMultiplier: 1.3,
         } as const;
         return (
-          <FadeIn key={color} offsetY={20} delayMs={index * STAGGER_MS} style={tw`flex-1`}>
+          <FadeIn key={color} offsetY={20} delayMs={index * STAGGER_MS} style={tw`flex-1 flex-row`}>
             <Touchable
               aria-label={`${t(`colors.${color}`)}, ${t(`colorMeanings.${color}`)}`}
               onPress={() => onRate(color)}
               style={[
-                tw`grow items-center justify-center rounded-[20px] px-1 py-3 bg-${color}Solid`,
+                tw`flex-1 items-center justify-center rounded-[20px] px-1 py-3 bg-${color}Solid`,
                 SHADOWS.bottomEdge,
               ]}
             >

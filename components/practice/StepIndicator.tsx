@@ -18,7 +18,7 @@ export function StepIndicator(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <View aria-hidden style={tw`grow flex-row items-center justify-center gap-3`}>
+    <View aria-hidden style={tw`flex-1 flex-row items-center justify-center gap-3`}>
       {PRACTICE_STEPS.map(({ name, icon }, index) => {
         const color = name === 'check' ? 'secondaryText' : 'text';
         return (

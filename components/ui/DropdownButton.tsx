@@ -21,7 +21,12 @@ export function DropdownButton({ value, label, onPress }: DropdownButtonProps): 
       onPress={onPress}
       style={tw`min-h-11 max-w-36 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3.5`}
     >
-      <Typography variant="control" numberOfLines={1} style={tw`shrink`}>
+      <Typography
+        variant="control"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={tw`shrink`}
+      >
         {value}
       </Typography>
       <Icon name="chevron-down" size={16} />

@@ -21,23 +21,24 @@ export function FormScreen({ header, footer, accessory, children }: FormScreenPr
   const { tw } = useTheme();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
-  // A phone in landscape has room above the keyboard for one field only.
-  const { isShort } = useWindowLayout();
+  // In landscape or with large text, a phone has room above the keyboard for one field only.
+  const { isTablet, isShort, hasLargeText } = useWindowLayout();
+  const isCompact = !isTablet && (isShort || hasLargeText);
 
   return (
-    <Screen header={!isShort && header}>
+    <Screen header={!isCompact && header}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
         <View style={[tw`gap-3`, padding]}>
-          {isShort && header}
+          {isCompact && header}
           {children}
-          {isShort && footer}
+          {isCompact && footer}
         </View>
       </KeyboardAwareScrollView>
       <KeyboardFooter accessory={accessory} onHeightChange={setFooterHeight}>
-        {!isShort && footer}
+        {!isCompact && footer}
       </KeyboardFooter>
     </Screen>
   );
