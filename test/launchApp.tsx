@@ -11,7 +11,7 @@ import { createDevice, type TestDevice } from './testDevice';
 
 jest.useFakeTimers();
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 export function setWindowSize(size: typeof PHONE_SIZE): void {

@@ -24,12 +24,16 @@ export async function readStoredData({ database }: TestDevice): Promise<Backup> 
   return parseBackup((await database.runTransaction(serializeBackup)).join(''));
 }
 
-/** Returns every column of every row, independently of the export code. */
-export function dumpTables({ database }: TestDevice): Promise<unknown[][]> {
+/** Returns every row in order, independently of the export code. */
+export async function dumpTables({ database }: TestDevice): Promise<object[]> {
   const tables = ['Settings', 'StudyList', 'Card', 'Session', 'SessionItem'];
-  return database.runQuery((reader) =>
-    Promise.all(tables.map((table) => reader.selectRows(`SELECT * FROM ${table} ORDER BY rowid`))),
+  const rowsByTable = await database.runQuery((reader) =>
+    Promise.all(
+      tables.map((table) => reader.selectRows<object>(`SELECT * FROM ${table} ORDER BY rowid`)),
+    ),
   );
+  // A restore keeps the order of the rows, but not the gaps in their numbering.
+  return rowsByTable.flat().map((row) => ({ ...row, insertionOrder: null }));
 }
 
 export function executeSql({ database }: TestDevice, sql: string): Promise<void> {

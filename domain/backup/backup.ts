@@ -5,8 +5,7 @@ import type { Settings } from '@/domain/settings/settings';
 
 export const BACKUP_FORMAT = 'three-color-cards';
 export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_MEGABYTES = 100;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
 export interface StudyRecords {
   lists: StudyList[];

@@ -24,14 +24,6 @@ export function addCounts(left: ColorCounts, right: ColorCounts): ColorCounts {
   };
 }
 
-export function countColors(colors: (CardColor | null)[]): ColorCounts {
-  const counts = { ...ZERO_COUNTS };
-  for (const color of colors) {
-    if (color !== null) counts[color] += 1;
-  }
-  return counts;
-}
-
 /** Returns the first color that has cards, or Red when none has. */
 export function findFirstColor(counts: ColorCounts): CardColor {
   return CARD_COLORS.find((color) => counts[color] > 0) ?? 'red';

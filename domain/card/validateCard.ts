@@ -4,8 +4,8 @@ import { hasHanCharacter, hasLatinLetter } from '@/domain/text/script';
 
 import type { CardContent, CardFields } from './card';
 
-export const MAX_CARD_TEXT_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_CARD_TEXT_LENGTH = 200;
+const MAX_NOTE_LENGTH = 500;
 
 export type CardError =
   | 'cueEmpty'

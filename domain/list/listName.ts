@@ -1,6 +1,6 @@
 import { countCodePoints, foldText } from '@/domain/text/normalizeText';
 
-export const MAX_LIST_NAME_LENGTH = 40;
+const MAX_LIST_NAME_LENGTH = 40;
 
 export type ListNameError = 'nameEmpty' | 'nameTooLong' | 'nameTaken';
 
