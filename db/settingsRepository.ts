@@ -30,7 +30,7 @@ export async function updateSettings(
   await transaction.runStatement(
     `INSERT OR REPLACE INTO Settings
        (id, uiLanguage, roundSize, onboardingDone, appearance, lastExportedAt, lastScopeListIds)
-     SELECT 1, ?, ?, ?, ?, ?, json_group_array(value)
+     SELECT 1, ?, ?, ?, ?, ?, json_group_array(DISTINCT value)
      FROM json_each(?) WHERE value IN (SELECT id FROM StudyList)`,
     [
       settings.uiLanguage,

@@ -70,7 +70,10 @@ const cardSchema = v.pipe(
     type: v.picklist(CARD_TYPES),
     cue: textSchema,
     answer: textSchema,
-    note: v.nullish(textSchema, null),
+    note: v.pipe(
+      v.nullish(textSchema, ''),
+      v.transform((note) => note || null),
+    ),
     color: colorSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,

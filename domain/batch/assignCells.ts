@@ -9,7 +9,8 @@ import {
   isAnnotation,
   isChinese,
   isLatin,
-  isLessonLabel,
+  isLabel,
+  TRAILING_BRACKETS,
   TRAILING_PARTS_OF_SPEECH,
 } from './cellKinds';
 
@@ -31,9 +32,9 @@ function isTonelessPinyin(cell: string, chineseCell = ''): boolean {
   return words.length > 1 && words.length === characterCount && words.every(isSyllable);
 }
 
-/** Excludes a lesson column, unless it is one of only two cells and so the word itself. */
+/** Excludes a label column, unless it is one of only two cells and so the word itself. */
 function getCandidates(cells: string[]): string[] {
-  const candidates = cells.filter((cell) => !isLessonLabel(cell));
+  const candidates = cells.filter((cell) => !isLabel(cell));
   return candidates.length >= 2 ? candidates : cells;
 }
 
@@ -55,8 +56,12 @@ function assignByPosition(cells: string[], type: CardType): CardFields {
   return { cue: isAnswer ? '' : first, answer: isAnswer ? first : '', note: null };
 }
 
-function removeTraditionalForm(cell: string): string {
-  return isChinese(cell) ? cell.replace(TRADITIONAL_FORM, '') : cell;
+/** Drops the traditional form of `马[馬]`, and makes the Pinyin of `马 (mǎ)` its own cell. */
+function splitChineseCell(cell: string): string[] {
+  if (!isChinese(cell)) return [cell];
+  const [, word = '', bracketedText = ''] = TRAILING_BRACKETS.exec(cell) ?? [];
+  const hasPinyin = !isChinese(bracketedText) && hasTone(bracketedText);
+  return hasPinyin ? [word.trim(), bracketedText] : [cell.replace(TRADITIONAL_FORM, '')];
 }
 
 /** Dictionary tables put the traditional form between the simplified form and the other columns. */
@@ -66,7 +71,7 @@ function findTraditionalColumn(cells: string[], answer: string): string | undefi
 }
 
 function assignChineseCard(rawCells: string[]): CardFields {
-  const cells = [...new Set(rawCells.map(removeTraditionalForm))];
+  const cells = [...new Set(rawCells.flatMap(splitChineseCell))];
   const candidates = getCandidates(cells);
   const answer = candidates.find(isChinese);
   const cue = chooseCell(candidates.filter(isLatin), [
@@ -81,7 +86,12 @@ function assignChineseCard(rawCells: string[]): CardFields {
   const noteCells = cells
     .filter((cell) => !usedCells.includes(cell))
     .filter((cell) => !hasToneNumber(cell) || getSearchTerm(cell) !== getSearchTerm(cue));
-  return { cue: cue.replace(/^\[(.+)\]$/, '$1'), answer, note: joinNote(noteCells) };
+  // Dictionaries bracket Pinyin, and Pleco marks a separable verb with `//`.
+  return {
+    cue: cue.replace(/^\[(.+)\]$/, '$1').replace('//', ''),
+    answer,
+    note: joinNote(noteCells),
+  };
 }
 
 /** Splits `apple /ˈæpl/ n.` into the word and its annotations. */

@@ -2,8 +2,11 @@ import { hasHanCharacter, hasLatinLetter } from '@/domain/text/script';
 
 const BRACKETED_TEXT = /[(（[【][^()（）[\]【】]*[)）\]】]/g;
 
+export const TRAILING_BRACKETS = /^(.+?)[(（【[]([^()（）【】[\]]+)[)）】\]]$/;
+
+const ABBREVIATIONS = 'n|v|vt|vi|adj|adv|prep|pron|conj|num|int|interj|aux|det|abbr|pl|phr';
 /** `art.` counts only after an article, because it is also the last word of "I like art." */
-const PART_OF_SPEECH = String.raw`(?<![\w'’-])(?:n|v|vt|vi|adj|adv|prep|pron|conj|num|int|interj|aux|det|abbr|pl|phr|(?<=^(?:(?:a|an|the) )?)art)\.`;
+const PART_OF_SPEECH = String.raw`(?<![\w'’À-ǜ-])(?:modal )?(?:${ABBREVIATIONS}|(?<=^(?:(?:a|an|the) )?)art(?=\.))(?:\.|(?=[ )]|$))`;
 const PART_OF_SPEECH_RUN = String.raw`(?:\(?${PART_OF_SPEECH}\)?[\s&/,]*)+`;
 export const LEADING_PARTS_OF_SPEECH = new RegExp(`^ ?${PART_OF_SPEECH_RUN}`);
 export const TRAILING_PARTS_OF_SPEECH = new RegExp(`${PART_OF_SPEECH_RUN}$`);
@@ -15,7 +18,10 @@ export const IPA_SYMBOL = /[ˈˌːəɪʊʌæɒɔɜɛθðʃʒŋ]/;
 
 const LESSON_LABEL =
   /(?:\b(?:unit|lesson|module|week|day|chapter|part|grade|level|hsk) ?\d+|第 ?[\d一二三四五六七八九十百]+ ?(?:课|单元|周|章|节))/i;
-const TITLE_PATTERN = /年级[上下]|[上下]册|[:：]$/;
+const BOOK_LABEL =
+  /^(?:u\d+|\d[ab]|unit \w+|.年级(?:[上下]册?)?|(?:识字|语文园地) ?[\d一二三四五六七八]+)$/i;
+const WORD_CLASS = /^(?:noun|verb|adjective|adverb|[名动代数量介连副]词|形容词)$/i;
+const TITLE_PATTERN = /^Part [A-D]\b|年级[上下]|[上下]册|[:：]$/;
 
 /** Replaces bracketed text with the same number of `_`, so that indexes stay valid. */
 export function maskBrackets(text: string): string {
@@ -47,9 +53,9 @@ export function isAnnotation(cell: string): boolean {
   );
 }
 
-/** A whole cell such as `Unit 3` or `第三课`. */
-export function isLessonLabel(cell: string): boolean {
-  return cell.replace(LESSON_LABEL, '') === '';
+/** A whole cell that classifies its row, such as `Unit 3`, `第三课` or `名词`. */
+export function isLabel(cell: string): boolean {
+  return LESSON_LABEL.exec(cell)?.[0] === cell || BOOK_LABEL.test(cell) || WORD_CLASS.test(cell);
 }
 
 /** A line such as `Unit 3 单词` or `第三课 听写`. */

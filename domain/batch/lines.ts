@@ -1,13 +1,12 @@
 import { normalizeText, normalizeUnicode } from '@/domain/text/normalizeText';
 
+import { stripListMarkup } from './listMarkup';
+
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const QUOTED_FIELD = /(?<=^|[,;\t])"[^"\t|]*(?:""[^"\t|]*)*"(?=[,;\t]|$)/gm;
 /** `sep=` is the delimiter declaration that Excel reads. */
 const COMMENT = /^\s*(?:#|\/\/|sep=.$)/;
 const TABLE_RULE = /^(?=.*[-=_*—])[-=_*—+:|｜\s]{3,}$/;
-const BULLET = /^ *(?:[-*+–] +(?:\[[ xX]\] +)?|[•·●○◦▪■□☐★] *)/;
-/** `1.`, `2、`, `3)`, `（4）` or `⑤`, but not the `1.` of `1.5`. */
-const LIST_NUMBER = /^ *(?:[(（]?[\d０-９]{1,4}(?:[.．](?![\d０-９])|[、)）])|[①-⒛]) */;
 const ROW_NUMBER = /^[\d０-９]+[.．、]?$/;
 const QUOTED_CELL = /^"[^"]*(?:""[^"]*)*"$/;
 
@@ -25,10 +24,6 @@ export function isHeading(line: string): boolean {
 
 export function hasSeparator(line: string): boolean {
   return /[\t|｜]/.test(line.trim());
-}
-
-export function stripListMarkup(line: string): string {
-  return line.trim().replaceAll('**', '').replace(BULLET, '').replace(LIST_NUMBER, '');
 }
 
 /** Spreadsheets quote a cell that contains a quote, and double the inner quotes. */

@@ -15,6 +15,7 @@ test.each([
   ['a bracketed traditional form', '马[馬]\tmǎ', 'mǎ', '马', null],
   ['repeated dictionary columns', '马\t馬\tma3\tmǎ\thorse', 'mǎ', '马', 'horse'],
   ['an accented English meaning', '咖啡馆|café|ka1fei1guan3', 'kāfēiguǎn', '咖啡馆', 'café'],
+  ['Pinyin in the answer cell', '花 (huā)\tflower', 'huā', '花', 'flower'],
   ['a row number', '12\t花\thuā', 'huā', '花', null],
   ['a lesson column', '第二课\t花\thuā', 'huā', '花', '第二课'],
   ['Markdown table borders', '| **huā** | 花 |', 'huā', '花', null],
@@ -29,6 +30,7 @@ test.each([
   ['a phonetics column', '/peə/\tpear\t梨', '梨', 'pear', '/peə/'],
   ['phonetics in the answer cell', 'pear /peə/ n.|梨', '梨', 'pear', '/peə/; n.'],
   ['a part-of-speech column', '梨\tn.\tpear', '梨', 'pear', 'n.'],
+  ['label columns', 'U1\tpear\t名词\t梨', '梨', 'pear', 'U1; 名词'],
   ['a Pinyin column', '梨|lí|pear', '梨', 'pear', 'lí'],
   ['a toneless Pinyin column', '西瓜|xi gua|melon', '西瓜', 'melon', 'xi gua'],
   ['an answer that is also a syllable', '歌|song|noun', '歌', 'song', 'noun'],
@@ -62,6 +64,43 @@ test('a column that the header calls a note is never the answer', () => {
     answer: 'pear',
     note: 'fruit',
   });
+});
+
+test.each([
+  ['zh', '部首\t生字\t拼音\n艹\t花\thuā', 'huā', '花', '艹'],
+  ['zh', '繁体\t简体\t拼音\n馬\t马\tmǎ', 'mǎ', '马', null],
+  ['en', 'Topic|English Word|中文 Chinese\nFruit|pear|梨', '梨', 'pear', 'Fruit'],
+  ['en', '#deck column:1\nDefault\tpear\t梨', '梨', 'pear', null],
+  ['zh', '#html:true\n<b>花</b>&nbsp;\thuā<br>flower', 'huā', '花', 'flower'],
+] as const)(
+  'the first line decides how the %s card of %j is read',
+  (type, text, cue, answer, note) => {
+    expect(parseBatch(text, type)[1]).toEqual({
+      status: 'valid',
+      lineNumber: 2,
+      cue,
+      answer,
+      note,
+    });
+  },
+);
+
+test('consecutive numbers are numbering, across blank lines too', () => {
+  expect(parseBatch('1 pear|梨\n\n2 peach|桃', 'en')).toMatchObject([
+    { answer: 'pear' },
+    { answer: 'peach' },
+  ]);
+});
+
+test('consecutive numbers that are translated are kept', () => {
+  expect(parseBatch('1 pear|一个梨\n2 pears|两个梨', 'en')).toMatchObject([
+    { answer: '1 pear' },
+    { answer: '2 pears' },
+  ]);
+});
+
+test.each(['✅ ', '1️⃣', '【1】', '（一）', 'A) ', '*'])('strips the prefix %j', (prefix) => {
+  expect(parseBatch(`${prefix}pear|梨`, 'en')).toMatchObject([{ answer: 'pear' }]);
 });
 
 test('a meaning does not replace an empty cell in the Pinyin column', () => {

@@ -8,6 +8,7 @@ import {
   LEADING_PARTS_OF_SPEECH,
   maskBrackets,
   removePartsOfSpeech,
+  TRAILING_BRACKETS,
   TRAILING_PARTS_OF_SPEECH,
 } from './cellKinds';
 
@@ -15,6 +16,7 @@ type SplitRule = (line: string) => string[] | null;
 
 const TRANSCRIPTION = [
   String.raw`\[[^\]\p{Script=Han}]+\]`,
+  String.raw`[［【／][a-z']*${IPA_SYMBOL.source}[^］】／]*[］】／]`,
   String.raw` /[^\s/\p{Script=Han}][^/\p{Script=Han}]*/`,
   // Without a space before it, only an IPA symbol distinguishes `/ˈæpl/` from `he/she/it`.
   String.raw`/[a-z']*${IPA_SYMBOL.source}[^\s/]*/`,
@@ -23,8 +25,8 @@ const TRANSCRIPTION = [
 /** One or more transcriptions, each optionally labelled British (英) or American (美). */
 const PHONETICS = new RegExp(`(?:(?: [英美])? ??(?:${TRANSCRIPTION}))+`, 'u');
 /** A colon that is not part of a time, an equals sign, an arrow, or a dash between words. */
-const PUNCTUATION_SEPARATOR = /(?<!\d)[:：]|[:：](?!\d)|=>|->|[=＝→]| [-–]+ |—+|--+/g;
-const TRAILING_BRACKETS = /^(.+?)[(（【[]([^()（）【】[\]]+)[)）】\]]$/;
+const PUNCTUATION_SEPARATOR = /(?<!\d)[:：]|[:：](?!\d)|=>|->|[=＝→]| [-–]+ |—+|--+|\.{4,}/g;
+
 const LATIN_THEN_CHINESE =
   /^([^\p{Script=Han}]*\s)?([^\s\p{Script=Han}“《…]*)[“《…]*\p{Script=Han}/u;
 const CHINESE_THEN_LATIN = /^(.*\p{Script=Han}[_。？！”》…]*)([^\s\p{Script=Han}]*)(.*)$/u;
@@ -82,7 +84,7 @@ const splitAtBracketedPinyin: SplitRule = (line) => {
 
 const splitAtTrailingBrackets: SplitRule = (line) => {
   const [, outerText = '', innerText = ''] = TRAILING_BRACKETS.exec(line) ?? [];
-  const hasEarlierCard = isChinese(outerText) && /[(（【[][^)）】\]]*[a-z]/.test(outerText);
+  const hasEarlierCard = isChinese(outerText) && /[a-z]/.test(removePartsOfSpeech(outerText));
   return hasEarlierCard ? null : createPair(outerText, innerText);
 };
 

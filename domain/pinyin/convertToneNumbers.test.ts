@@ -12,6 +12,7 @@ test.each([
   ['ma5', 'ma'],
   ['peng2you', 'péngyou'],
   ['xi1an1', "xī'ān"],
+  ['dui4buqi3', 'duìbuqǐ'],
   ['nar3', 'nǎr'],
   ['na3r5', 'nǎr'],
   ['ta1（女）', 'tā（女）'],

@@ -1,4 +1,4 @@
-import { isSyllable, needsApostrophe } from './syllables';
+import { needsApostrophe, splitSyllables } from './syllables';
 import { applyTone, restoreUmlaut } from './toneMarks';
 
 const ALPHANUMERIC_WORD = /(?:[uU]:(?=[eE]?\d)|[\p{Script=Latin}\d])+/gu;
@@ -9,16 +9,22 @@ const LETTER_CODE = /^[A-Z]\d$/;
 function convertWord(word: string): string {
   if (!NUMBERED_WORD.test(word) || LETTER_CODE.test(word)) return word;
 
-  let convertedWord = '';
+  const syllables: string[] = [];
   for (const [, letters = '', digit] of word.matchAll(/(\D+)(\d)?/g)) {
-    const syllable = restoreUmlaut(letters);
-    const isFirst = convertedWord === '';
-    const isErhuaSuffix = !isFirst && syllable === 'r';
-    if (!isSyllable(syllable) && !isErhuaSuffix) return word;
-    if (!isFirst && needsApostrophe(syllable)) convertedWord += "'";
-    convertedWord += digit === undefined ? syllable : applyTone(syllable, Number(digit));
+    const isFirst = syllables.length === 0;
+    const isErhuaSuffix = !isFirst && letters === 'r';
+    const run = isErhuaSuffix ? [letters] : (splitSyllables(letters)?.map(restoreUmlaut) ?? []);
+    const lastSyllable = run.pop();
+    // A neutral tone may have no number, as in `dui4buqi3`, but no word starts with one: `Page3`.
+    if (lastSyllable === undefined || (isFirst && run.length > 0)) return word;
+    syllables.push(
+      ...run,
+      digit === undefined ? lastSyllable : applyTone(lastSyllable, Number(digit)),
+    );
   }
-  return convertedWord;
+  return syllables
+    .map((syllable, index) => (index > 0 && needsApostrophe(syllable) ? `'${syllable}` : syllable))
+    .join('');
 }
 
 /** Converts `Bei3jing1` to `Běijīng`. A word that is not entirely Pinyin is unchanged. */
