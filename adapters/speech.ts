@@ -29,7 +29,8 @@ export const speech: Speech = {
 
   async speakText(text, voiceId) {
     await stop();
-    speak(text, { voice: voiceId, rate: SPEECH_RATE });
+    // The app's default audio session on iOS is muted by the silent switch.
+    speak(text, { voice: voiceId, rate: SPEECH_RATE, useApplicationAudioSession: false });
   },
 
   stopSpeaking: () => stop(),

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
@@ -29,6 +30,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {children}
     </ThemeContext>
   );

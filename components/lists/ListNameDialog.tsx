@@ -43,7 +43,7 @@ function ListNameDialog({
         autoFocus
         label={t('lists.name')}
         placeholder={t('lists.namePlaceholder')}
-        defaultValue={currentName}
+        defaultValue={text}
         error={isErrorVisible && error ? t(`lists.${error}`) : null}
         returnKeyType="done"
         submitBehavior="submit"

@@ -73,9 +73,7 @@ export function RoundPreview({ counts, size, hasLists }: RoundPreviewProps): Rea
         </View>
       </SectionHeader>
       <ColorBar segments={getSegments(plan)} />
-      <Caption aria-live="polite" style={tw`mt-1`}>
-        {getMessage()}
-      </Caption>
+      <Caption style={tw`mt-1`}>{getMessage()}</Caption>
     </Surface>
   );
 }

@@ -22,9 +22,7 @@ export function Notice({ icon, message, tint = 'neutral', action }: NoticeProps)
     <View style={tw`flex-row gap-2.5 rounded-2xl px-4 py-3 bg-${background}`}>
       <Icon name={icon} size={18} color={foreground} />
       <View style={tw`flex-1`}>
-        <Caption aria-live="polite" color={foreground}>
-          {message}
-        </Caption>
+        <Caption color={foreground}>{message}</Caption>
         {action && (
           <Button variant="link" color="greenLabel" {...action} style={tw`-mb-3 self-start`} />
         )}

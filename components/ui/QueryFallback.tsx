@@ -14,9 +14,7 @@ export function LoadingIndicator({ label }: { label: string }): ReactElement {
   return (
     <View style={tw`grow items-center justify-center gap-3 py-10`}>
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-      <Typography aria-live="polite" color="secondaryText">
-        {label}
-      </Typography>
+      <Typography color="secondaryText">{label}</Typography>
     </View>
   );
 }

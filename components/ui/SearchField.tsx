@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LITERAL_INPUT_PROPS } from './TextField';
+import { useDefaultValue } from './useDefaultValue';
 
 interface SearchFieldProps {
   label: string;
@@ -19,7 +20,7 @@ export function SearchField({ label, text, onChangeText }: SearchFieldProps): Re
   const { t } = useTranslation();
   const { tw, colors, scheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
-  const [initialText] = useState(text);
+  const initialText = useDefaultValue(text);
 
   function clearText(): void {
     inputRef.current?.clear();

@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   label: string;
@@ -18,6 +19,7 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  useAnnouncement(`${label} ${value}`);
   return (
     <View role="group" aria-label={label} style={tw`flex-row items-center`}>
       <IconButton
@@ -26,7 +28,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Typography aria-live="polite" variant="heading" isCentered style={tw`min-w-11 px-1`}>
+      <Typography variant="heading" isCentered style={tw`min-w-11 px-1`}>
         {value}
       </Typography>
       <IconButton

@@ -5,6 +5,8 @@ import { FONT_STYLES } from '@/constants/fonts';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Caption, Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
+import { useDefaultValue } from './useDefaultValue';
 
 /** Turns off the keyboard features that would alter a cue, an answer or a search. */
 export const LITERAL_INPUT_PROPS = {
@@ -42,8 +44,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { tw, colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // React Native sends a changed `defaultValue` to the native field, as it does a `value`.
-  const [initialValue] = useState(defaultValue);
+  const initialValue = useDefaultValue(defaultValue);
+  useAnnouncement(error ?? warning);
   const highlightColor = error ? colors.redLabel : colors.primary;
   const isHighlighted = isFocused || Boolean(error);
 
@@ -83,7 +85,7 @@ export function TextField({
         ]}
       />
       {error || warning ? (
-        <Caption role="alert" aria-live="polite" color={error ? 'redLabel' : 'yellowLabel'}>
+        <Caption role="alert" color={error ? 'redLabel' : 'yellowLabel'}>
           {error || warning}
         </Caption>
       ) : null}
