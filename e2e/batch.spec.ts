@@ -43,6 +43,15 @@ test('a shared list opens as the same cards', async ({ app }) => {
   await expect(app.getText('2 duplicate')).toBeVisible();
 });
 
+test('a double click on Import does not dismiss the result', async ({ app }) => {
+  await app.fillField(TEXT_BOX_NAME, 'huā|花');
+
+  await app.getControl('button', 'Import valid lines').dblclick({ delay: 60 });
+
+  await app.closeOverlay('Done');
+  await app.expectHomeCounts({ red: 1, yellow: 0, green: 0 });
+});
+
 test('501 lines are refused', async ({ app, page }) => {
   await app.fillField(TEXT_BOX_NAME, 'huā|花\n'.repeat(501));
 

@@ -14,7 +14,7 @@ import { STORED_DATA_KEY } from './useDatabaseQuery';
 
 export interface Action<Input = void, Result = void> {
   /** Ignores a call while one is running, so that a double tap acts once. */
-  run: (input: Input, onSuccess?: (result: Result) => void) => void;
+  run: (input: Input, onSuccess?: (result: Result) => void, onFailure?: () => void) => void;
   isRunning: boolean;
 }
 
@@ -38,14 +38,17 @@ export function useAction<Input = void, Result = void>(
 
   return {
     isRunning: isPending,
-    run(input, onSuccess) {
+    run(input, onSuccess, onFailure) {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
       void mutateAsync(input)
         .finally(() => {
           isRunningRef.current = false;
         })
-        .then(onSuccess, showError);
+        .then(onSuccess, (error: unknown) => {
+          showError(error);
+          onFailure?.();
+        });
     },
   };
 }

@@ -39,7 +39,8 @@ export function useBatchText(): BatchText {
     if (result instanceof WordListFileError) refuseInput(t(`batch.fileErrors.${result.reason}`));
     if (result instanceof BatchLimitError)
       refuseInput(t('batch.tooManyLines', { count: result.lineCount }));
-    if (typeof result === 'string') replaceText(result);
+    // The file goes above the typed lines, so that its header is still the first row.
+    if (typeof result === 'string') replaceText([result, state.text].filter(Boolean).join('\n'));
   }
 
   return {

@@ -36,6 +36,11 @@ export function PracticeScreen({ navigation, route }: StackScreenProps<'Practice
     });
   }
 
+  function quitRound(): void {
+    // A full disk must not prevent leaving. The next launch closes the session.
+    quitSession.run(sessionId, exitRound, () => guard.runWithoutPrompt(navigation.goBack));
+  }
+
   const handleFinish = useEffectEvent(exitRound);
   useEffect(() => {
     if (isFinished) handleFinish();
@@ -55,7 +60,7 @@ export function PracticeScreen({ navigation, route }: StackScreenProps<'Practice
           message={t('practice.quitMessage')}
           confirmLabel={t('practice.confirmQuit')}
           cancelLabel={t('practice.keepGoing')}
-          onConfirm={() => quitSession.run(sessionId, exitRound)}
+          onConfirm={quitRound}
           onClose={guard.cancelExit}
         />
       )}

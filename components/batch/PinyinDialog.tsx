@@ -54,6 +54,11 @@ function PinyinForm({ rows, knownCues, onSave, onClose }: PinyinFormProps): Reac
     showNextRow();
   }
 
+  function saveAndClose(): void {
+    if (typedCue !== null && error === null) onSave(lineNumber, content);
+    onClose();
+  }
+
   return (
     <>
       <Caption isCentered style={tw`-mt-3`}>{`${rowIndex + 1} / ${rows.length}`}</Caption>
@@ -81,7 +86,7 @@ function PinyinForm({ rows, knownCues, onSave, onClose }: PinyinFormProps): Reac
           onPress: saveCue,
         }}
       />
-      <Button variant="link" label={t('common.close')} onPress={onClose} style={tw`-mb-3`} />
+      <Button variant="link" label={t('common.close')} onPress={saveAndClose} style={tw`-mb-3`} />
     </>
   );
 }

@@ -1,13 +1,17 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useRegisterOverlay } from '@/contexts/OverlayContext';
 
 import { useBackHandler } from './useBackHandler';
+import { useTimeout } from './useTimeout';
 
 const EXIT_ANIMATION = FadeOut.duration(140);
+
+/** Taps are blocked this long, so that the second tap of a double tap cannot answer the overlay. */
+const INPUT_DELAY_MS = 350;
 
 interface OverlayProps {
   label: string;
@@ -27,6 +31,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const registerOverlay = useRegisterOverlay();
   // The portal host renders all overlays as one array, so each needs its own key.
   const overlayId = useId();
+  const [isOpening, setIsOpening] = useState(true);
+  useTimeout(() => setIsOpening(false), INPUT_DELAY_MS);
   useBackHandler(onClose);
 
   useEffect(() => {
@@ -46,6 +52,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         style={StyleSheet.absoluteFill}
       >
         {children}
+        {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </Portal>
   );

@@ -83,6 +83,14 @@ test('the invalid lines can still be fixed after a round started from the result
   expect(screen.getByLabelText(TEXT_BOX_LABEL)).toHaveDisplayValue('cǎo 草');
 });
 
+test('an opened file keeps the typed lines', async () => {
+  const { fileStore } = await launchApp(SEED);
+  fileStore.setPickedFile('words.csv', 'cǎo,草');
+  await pasteBatch('huā|花');
+  await pressButtons('Open file');
+  expect(screen.getByLabelText(TEXT_BOX_LABEL)).toHaveDisplayValue('cǎo | 草\nhuā|花');
+});
+
 test('a pasted line of 1 MB is refused', async () => {
   await launchApp(SEED);
   await pasteBatch('a'.repeat(1_000_000));

@@ -108,6 +108,14 @@ describe('Practice', () => {
     expect(announceSpy.mock.calls).toEqual([['Answer: 山'], ['Rated Yellow']]);
   });
 
+  test('a round can be left while writes fail', async () => {
+    const { databaseStore } = await launchApp({ cards: [buildCard()] });
+    await startRound();
+    databaseStore.shouldFail = (sql) => sql === 'COMMIT';
+    await pressButtons('Quit', 'Quit round');
+    expect(getButton('Start practice')).toBeOnTheScreen();
+  });
+
   test('a quit without ratings is saved and skips the summary', async () => {
     const device = await launchApp({ cards: [buildCard()] });
     await startRound();
