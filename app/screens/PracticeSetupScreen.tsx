@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { getScopeName } from '@/components/lists/getScopeName';
@@ -17,11 +18,15 @@ import { useStartRound } from '@/hooks/useRound';
 import { useSettings } from '@/hooks/useSettings';
 import { usePrintWorksheet } from '@/hooks/useWorksheet';
 
+/** In a lower window, two rows of buttons would cover the round preview. */
+const STACKED_FOOTER_MIN_HEIGHT = 840;
+
 export function PracticeSetupScreen({
   navigation,
   route,
 }: StackScreenProps<'PracticeSetup'>): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const listsQuery = useLists();
   const [size, setSize] = useState(useSettings().roundSize);
   const [changedIds, setChangedIds] = useState<Set<string> | null>(null);
@@ -46,6 +51,7 @@ export function PracticeSetupScreen({
   const disabled = dueCount === 0;
   const footer = (
     <ButtonRow
+      isStacked={height >= STACKED_FOOTER_MIN_HEIGHT}
       secondary={{
         icon: 'print-outline',
         label: t('worksheet.print'),

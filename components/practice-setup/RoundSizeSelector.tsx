@@ -35,7 +35,7 @@ export function RoundSizeSelector({
   }
 
   return (
-    <Surface style={tw`gap-3 p-4`}>
+    <Surface style={tw`gap-2 px-4 py-3`}>
       <SectionHeader title={label}>
         <Stepper
           label={label}
