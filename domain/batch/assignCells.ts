@@ -70,8 +70,14 @@ function findTraditionalColumn(cells: string[], answer: string): string | undefi
   return nextCell?.length === answer.length && isChinese(nextCell) ? nextCell : undefined;
 }
 
+/** Matches a table row such as `山坡|池塘|蜜蜂`, in which no word is the cue of another. */
+function isRowOfWords(cells: string[]): boolean {
+  return cells.length > 2 && cells.every((cell) => /^\p{Script=Han}{1,4}$/u.test(cell));
+}
+
 function assignChineseCard(rawCells: string[]): CardFields {
   const cells = [...new Set(rawCells.flatMap(splitChineseCell))];
+  if (isRowOfWords(cells)) return { cue: '', answer: cells.join('、'), note: null };
   const candidates = getCandidates(cells);
   const answer = candidates.find(isChinese);
   const cue = chooseCell(candidates.filter(isLatin), [

@@ -118,6 +118,10 @@ test('an unbalanced quote does not join lines', () => {
   expect(parseBatch('梨\t"pear\n桃\tpeach"', 'en')).toHaveLength(2);
 });
 
+test('a table row of Chinese words is not a card', () => {
+  expect(parseBatch('花园\t草地\t小河', 'zh')).toMatchObject([{ reason: 'cueEmpty' }]);
+});
+
 test('a repeated header is a heading too', () => {
   const rows = parseBatch('中文|English\n梨|pear\n中文|English', 'en');
   expect(rows.map((row) => row.status)).toEqual(['heading', 'valid', 'heading']);
