@@ -82,10 +82,12 @@ export const tourErrors: Tour = async (app, visitState) => {
   await app.page.getByRole('alert').waitFor({ state: 'hidden' });
 
   await app.setFault('read');
-  await app.openTab('Lists');
+  await app.openTab('History');
+  await app.getText(t('errors.readTitle')).waitFor();
   await visitState('read-error');
   await app.setFault('render');
-  await app.openTab('History');
+  await app.openTab('Home');
+  await app.getText(t('errors.crashTitle')).waitFor();
   await visitState('crash');
   await app.setFault('open');
   await app.page.reload();
