@@ -43,6 +43,7 @@ function chooseCell(
   cells: string[],
   preferences: ((cell: string) => boolean)[],
 ): string | undefined {
+  // Most lines have one candidate, and the Pinyin checks are the slowest part of parsing.
   if (cells.length === 1) return cells[0];
   const metPreference = preferences.find((isPreferred) => cells.some(isPreferred));
   return metPreference ? cells.find(metPreference) : cells[0];
@@ -102,7 +103,8 @@ function assignChineseCard(rawCells: string[]): CardFields {
 
 /** Splits `apple /ˈæpl/ n.` into the word and its annotations. */
 function splitAnnotations(cell: string): string[] {
-  if (!isLatin(cell) || isAnnotation(cell.split(' ', 1).join(''))) return [cell];
+  const [firstWord = ''] = cell.split(' ');
+  if (!isLatin(cell) || isAnnotation(firstWord)) return [cell];
   const match = TRAILING_PARTS_OF_SPEECH.exec(cell) ?? TRAILING_PHONETICS.exec(cell);
   if (match === null || match.index === 0) return [cell];
   return [...splitAnnotations(cell.slice(0, match.index).trim()), match[0].trim()];

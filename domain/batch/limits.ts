@@ -1,5 +1,5 @@
 const MAX_BATCH_LINES = 500;
-/** Twice the longest valid card. A longer line is refused before any pattern runs on it. */
+/** Twice the longest valid card. A longer line is refused before it is split into cells. */
 export const MAX_LINE_LENGTH = 2000;
 /** Above 500 of the longest valid cards. A longer text never enters the text box. */
 export const MAX_BATCH_TEXT_LENGTH = 500_000;
